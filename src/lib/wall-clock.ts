@@ -8,11 +8,13 @@ extend(utc);
 export const MINUTE_MS = 60_000;
 export const MINUTES_PER_DAY = 1440;
 
+export type Zone = Pick<Silencer, 'offsetAt'>;
+
 /**
  * What the phone's clock shows at `instant`. It is held as UTC, so that neither dayjs nor Hermes
  * applies a zone of its own.
  */
-export function wallClock(zone: Pick<Silencer, 'offsetAt'>, instant: number): Dayjs {
+export function wallClock(zone: Zone, instant: number): Dayjs {
   return dayjs.utc(instant + zone.offsetAt(instant));
 }
 
