@@ -6,6 +6,8 @@ import { readPhoneStatus } from './phone-status';
 import { readChangedRecords, type StoredTexts } from './read-records';
 import type { Samt, SamtState } from './samt';
 
+type Change = Partial<Pick<SamtState, 'windows' | 'settings'>>;
+
 export class SaveFailed extends Error {}
 
 /** Brings the screens' state up to date with the store, the clock and the phone, in one redraw. */
@@ -29,15 +31,15 @@ export async function refresh({ services, state }: Samt): Promise<void> {
  * Stores the windows, the settings and their week plan in one commit, and reschedules. Screens show
  * the change at once, and the stored values again if this throws.
  */
-export async function saveSchedule(
-  samt: Samt,
-  change: Partial<Pick<SamtState, 'windows' | 'settings'>>,
-  actionId?: string,
-): Promise<void> {
+export async function saveSchedule(samt: Samt, change: Change, actionId?: string): Promise<void> {
+  if (!(await store(samt, change, actionId))) throw new SaveFailed();
+}
+
+async function store(samt: Samt, change: Change, actionId?: string): Promise<boolean> {
   samt.state.setState(({ savesInFlight }) => ({ ...change, savesInFlight: savesInFlight + 1 }));
   try {
     const request: SaveRequest = { ...saveRequest(samt), actionId };
-    if (!(await samt.services.silencer.save(JSON.stringify(request)))) throw new SaveFailed();
+    return await samt.services.silencer.save(JSON.stringify(request));
   } finally {
     samt.state.setState(({ savesInFlight, storedTexts }) => ({
       savesInFlight: savesInFlight - 1,
@@ -54,7 +56,8 @@ export async function reconcile(samt: Samt): Promise<void> {
   const { plan, unreadableKeys } = saveRequest(samt);
   const { storedTexts, savesInFlight } = samt.state.getState();
   const needsSaving = plan !== storedTexts.plan || unreadableKeys.length > 0;
-  if (needsSaving && savesInFlight === 0) await saveSchedule(samt, {});
+  // A refusal loses nothing of the user's, and the next pass tries again.
+  if (needsSaving && savesInFlight === 0) await store(samt, {});
 }
 
 function saveRequest({ state, i18n }: Samt): SaveRequest {
