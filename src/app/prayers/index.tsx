@@ -1,0 +1,1 @@
+export { WindowListPage as default } from '@/features/windows/window-list-page';

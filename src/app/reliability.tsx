@@ -1,0 +1,1 @@
+export { GuidePage as default } from '@/features/reliability/guide-page';
