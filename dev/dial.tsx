@@ -44,7 +44,7 @@ export function Dial({ label, text, range, onChange, onSubmit }: DialProps): Rea
   const colors = {
     color: palette.ink,
     backgroundColor: palette.page,
-    borderColor: value === null ? palette.danger : palette.switchOff,
+    borderColor: value === null ? palette.danger : palette.outline,
   };
   return (
     <View style={styles.dial}>

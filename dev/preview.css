@@ -14,10 +14,6 @@
   }
 }
 
-body {
-  background: light-dark(#dcd8cf, #222226);
-}
-
 /* A dialog is added to the body, so its box gets the phone's place. The transform keeps it inside. */
 .phone,
 body > div:has([aria-modal]) {

@@ -68,6 +68,7 @@ aside :is(button, select) {
   background: light-dark(#f5f3ee, #2a2a2e);
   color: inherit;
   font: inherit;
+  white-space: nowrap;
   cursor: pointer;
 }
 aside button::first-letter {

@@ -9,7 +9,7 @@ const light = {
   line: '#807C7452',
   scrim: '#0B0B0D73',
   gold: brand.gold,
-  switchOff: '#857D6B',
+  outline: '#857D6B',
   switchThumb: '#FFFFFF',
   hero: brand.night,
 

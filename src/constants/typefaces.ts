@@ -26,7 +26,7 @@ export const TYPEFACES: Record<`${Script}-${'regular' | 'bold'}`, FontSource> = 
   'bengali-bold': NotoSansBengali_700Bold,
 };
 
-/** The least line height, in font sizes, at which Android clips none of a script's marks. */
+/** In font sizes. Android clips whatever leaves a text's box, and some scripts stack tall. */
 export const LEAST_LINE_HEIGHT: Record<Script, number> = {
   latin: 1.25,
   arabic: 1.8,

@@ -13,7 +13,7 @@ type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain';
 const KINDS: Record<ButtonKind, { fill?: Tone; tone: Tone }> = {
   primary: { fill: 'gold', tone: 'onGold' },
   secondary: { fill: 'raised', tone: 'accent' },
-  danger: { fill: 'alertCard', tone: 'danger' },
+  danger: { fill: 'danger', tone: 'page' },
   plain: { tone: 'accent' },
 };
 

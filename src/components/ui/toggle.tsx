@@ -26,7 +26,8 @@ export function Toggle({
 }: ToggleProps): ReactElement {
   const palette = usePalette();
   const track = {
-    backgroundColor: palette[value ? onTone : 'switchOff'],
+    backgroundColor: value ? palette[onTone] : undefined,
+    borderColor: palette[value ? onTone : 'outline'],
     justifyContent: value ? 'flex-end' : 'flex-start',
   } as const;
   return (
@@ -40,7 +41,15 @@ export function Toggle({
     >
       {children}
       <View style={[styles.track, track]}>
-        <View testID="thumb" style={[styles.thumb, { backgroundColor: palette.switchThumb }]} />
+        <View
+          testID="thumb"
+          style={[
+            styles.thumb,
+            value
+              ? { backgroundColor: palette.switchThumb }
+              : { backgroundColor: palette.outline, transform: [{ scale: 0.75 }] },
+          ]}
+        />
       </View>
     </Tappable>
   );
@@ -48,6 +57,6 @@ export function Toggle({
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  track: { flexDirection: 'row', width: 52, padding: SPACE.xs, borderRadius: RADIUS.pill },
+  track: { flexDirection: 'row', width: 52, padding: 2, borderWidth: 2, borderRadius: RADIUS.pill },
   thumb: { width: 22, height: 22, borderRadius: RADIUS.pill },
 });

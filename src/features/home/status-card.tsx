@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     borderRadius: RADIUS.hero,
   },
-  status: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACE.xs },
+  status: { flexGrow: 1, alignItems: 'flex-start', justifyContent: 'flex-end', gap: SPACE.xs },
 });

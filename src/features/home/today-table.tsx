@@ -79,7 +79,7 @@ function TodayRow({ id, isHighlighted }: { id: WindowId; isHighlighted: boolean 
             {onOrOff}
           </AppText>
         ) : (
-          <Icon name={window.enabled ? 'checkmark-circle' : 'add-circle-outline'} />
+          <Icon name={window.enabled ? 'notifications-off' : 'add-circle-outline'} />
         )}
       </View>
       {gapHint && (
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.field,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  line: { flexDirection: 'row', alignItems: 'center', minHeight: 40, gap: SPACE.md },
   words: {
     flex: 1,
     flexDirection: 'row',

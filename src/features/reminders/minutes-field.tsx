@@ -52,7 +52,7 @@ export function MinutesField({ minutes, disabled, onChange }: MinutesFieldProps)
   const look = {
     color: disabled ? palette.muted : palette.ink,
     backgroundColor: palette.page,
-    borderColor: isInvalid ? palette.danger : palette.switchOff,
+    borderColor: isInvalid ? palette.danger : palette.outline,
     fontFamily: `${script === 'nastaliq' ? 'arabic' : script}-bold`,
   };
   return (
