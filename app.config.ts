@@ -6,6 +6,13 @@ import brand from './src/constants/brand.json';
 
 const [major = 0, minor = 0, patch = 0] = version.split('.').map(Number);
 
+// The time picker and its Time4J find their own members by reflection, which R8 cannot see. Shrunk,
+// Time4J fails as the app starts, and the hour wheel lands on AM whenever it passes twelve.
+const TIME_PICKER_KEEP_RULES = `
+-keep class net.time4j.** { *; }
+-keep class com.henninghall.date_picker.** { *; }
+`;
+
 const config: ExpoConfig = {
   name: 'Samt',
   slug: 'samt',
@@ -44,7 +51,11 @@ const config: ExpoConfig = {
     [
       'expo-build-properties',
       {
-        android: { enableMinifyInReleaseBuilds: true, enableShrinkResourcesInReleaseBuilds: true },
+        android: {
+          enableMinifyInReleaseBuilds: true,
+          enableShrinkResourcesInReleaseBuilds: true,
+          extraProguardRules: TIME_PICKER_KEEP_RULES,
+        },
       },
     ],
     './plugins/with-offline-release',
