@@ -1,6 +1,8 @@
 // Plays scenario files against the real app actions and the real engine on a simulated phone.
 import path from 'node:path';
 
+// First, so that the engine exists by the time the runner loads it.
+import './build-engine';
 import { playScenario } from '../test/runner/play';
 import { readScenarios } from '../test/runner/scenario';
 

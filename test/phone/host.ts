@@ -9,7 +9,7 @@ import { offsetAt } from './zones';
 export function createHost(phone: SimulatedPhone): Host {
   const { state, sound, alarms, counts } = phone;
   // SharedPreferences answers from a copy in memory, which even a refused commit changes.
-  const memory = { ...state.disk };
+  const memory = new Map(Object.entries(state.disk));
 
   function requireApi(level: number): void {
     if (PROFILES[state.profile].apiLevel < level) phone.reportMisuse(`a call needs API ${level}`);
@@ -86,16 +86,16 @@ export function createHost(phone: SimulatedPhone): Host {
     showNotification: (id, title, body) => phone.notify({ id, title, body }),
     dismissNotification: (id) => phone.dismissNotification(id),
 
-    read: (key) => memory[key],
+    read: (key) => memory.get(key),
     commit(keys, texts) {
       counts.commits++;
       keys.forEach((key, index) => {
         const text = texts[index];
-        if (typeof text === 'string') memory[key] = text;
-        else delete memory[key];
+        if (typeof text === 'string') memory.set(key, text);
+        else memory.delete(key);
       });
       if (state.faults['refuses-commits']) return false;
-      state.disk = { ...memory };
+      state.disk = Object.fromEntries(memory);
       return true;
     },
   };
