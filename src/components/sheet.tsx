@@ -76,8 +76,9 @@ const styles = StyleSheet.create({
     ...COLUMN,
     maxWidth: 480,
     flexGrow: 0,
-    borderTopStartRadius: RADIUS.hero,
-    borderTopEndRadius: RADIUS.hero,
+    // Android's scroll view ignores start and end corners.
+    borderTopLeftRadius: RADIUS.hero,
+    borderTopRightRadius: RADIUS.hero,
   },
   content: { gap: SPACE.md, padding: SPACE.xl },
 });

@@ -67,6 +67,7 @@ export function MinutesField({ minutes, disabled, onChange }: MinutesFieldProps)
             readOnly={disabled}
             inputMode="numeric"
             selectTextOnFocus
+            selectionColor={palette.gold}
             value={typing?.text ?? toOwnDigits(String(minutes), language)}
             onChangeText={type}
             onBlur={() => isInvalid || setTyping(null)}

@@ -68,11 +68,13 @@ export function TimeFields({ id, draft, refusal, onChange }: TimeFieldsProps): R
       </View>
       {refusal && <StatusLine state="bad" label={refusalText(refusal, t, text)} />}
       {!refusal && hasTimes(draft) && (
-        <AppText size="hint" tone="muted" centered aria-live="polite">
-          {t(crossesMidnight(draft) ? 'editor.lengthPastMidnight' : 'editor.length', {
-            duration: text.duration(lengthOf(draft)),
-          })}
-        </AppText>
+        <View aria-live="polite">
+          <AppText size="hint" tone="muted" centered>
+            {t(crossesMidnight(draft) ? 'editor.lengthPastMidnight' : 'editor.length', {
+              duration: text.duration(lengthOf(draft)),
+            })}
+          </AppText>
+        </View>
       )}
       {picking && (
         <TimePicker
