@@ -2,7 +2,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import { STORAGE_KEY } from '../../dev/saved-preview';
 import type { PhoneState } from '../phone/phone-state';
-import { newPhone, run } from '../runner/short-script';
+import { createPhone, runScript } from '../runner/script';
 
 export const NOTHING_GRANTED = {
   dnd: false,
@@ -31,7 +31,7 @@ export class Preview {
   }
 
   async open({ path = '/', setup = {}, before = [], clockRunning = false }: Opening = {}) {
-    const phone = await run(newPhone(structuredClone(setup)), ...before);
+    const phone = await runScript(createPhone(setup), ...before);
     await this.page.addInitScript(
       ([key, saved]) => {
         if (!sessionStorage.getItem('sceneSet')) localStorage.setItem(key, saved);

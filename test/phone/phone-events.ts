@@ -1,5 +1,5 @@
 // What the user or the system does to the phone. Each leaves its broadcasts for `settle` to deliver.
-import type { Permission } from './phone-state';
+import type { Fault, Permission } from './phone-state';
 import type { SimulatedPhone } from './simulated-phone';
 import { offsetAt } from './zones';
 
@@ -64,6 +64,12 @@ export function setPermission(
     state.alarms = state.alarms.filter((alarm) => !alarm.exact);
     phone.endProcess();
   }
+}
+
+export function setFault(phone: SimulatedPhone, fault: Fault, enabled: boolean): void {
+  // Expires stale readings, so that none outlasts the fault that caused it.
+  phone.sound.wait(Infinity);
+  phone.state.faults[fault] = enabled;
 }
 
 export function holdAlarms(phone: SimulatedPhone): void {

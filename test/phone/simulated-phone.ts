@@ -17,13 +17,14 @@ const MOST_BROADCASTS_IN_A_ROW = 20;
 type Broadcast = 'SYSTEM' | 'CLOCK' | 'SOUND';
 
 /** How the app's code came to run. */
-export type Entry = Broadcast | 'alarm' | 'reminder' | 'app' | 'read';
+export type Entry = Broadcast | 'alarm' | 'reminder' | 'app' | 'edit' | 'read';
 
 export interface Instruments {
-  /** Stands between the engine and the phone, to count calls or make them fail. */
+  /** Intercepts the engine's port calls, to observe them or inject faults. */
   wrapHost?(host: Host): Host;
-  /** Whether an error that ended the process was staged. Any other is thrown on. */
-  isStagedCrash?(): boolean;
+  /** Whether the error that ended the process was injected. Any other error is rethrown. */
+  isInjectedCrash?(): boolean;
+  beforeEntry?(entry: Entry): void;
   afterEntry?(entry: Entry): void;
 }
 
@@ -96,6 +97,7 @@ export class SimulatedPhone {
     try {
       const { wrapHost = (host: Host) => host } = this.instruments;
       this.process ??= new AppProcess(wrapHost(createHost(this)));
+      this.instruments.beforeEntry?.(entry);
       const result = call(this.process);
       if (this.misuse) throw new Error(`The app misused Android: ${this.misuse}`);
       this.instruments.afterEntry?.(entry);
@@ -147,7 +149,7 @@ export class SimulatedPhone {
     try {
       this.enter(entry, call);
     } catch (error) {
-      if (!this.instruments.isStagedCrash?.()) throw error;
+      if (!this.instruments.isInjectedCrash?.()) throw error;
     }
     this.receiverListeners.forEach((listener) => listener());
   }

@@ -3,7 +3,7 @@ import type { Silencer } from '@/modules/silencer/types';
 
 import type { AppProcess } from '../engine-bridge/engine';
 import { PROFILES } from './profiles';
-import type { SimulatedPhone } from './simulated-phone';
+import type { Entry, SimulatedPhone } from './simulated-phone';
 import { offsetAt } from './zones';
 
 const TEST_NOTIFICATION_ID = 0;
@@ -18,9 +18,9 @@ export function standInServices(phone: SimulatedPhone, onChange = (): void => {}
   const { state } = phone;
   const foregroundListeners = new Set<() => void>();
 
-  async function callEngine<T>(call: (app: AppProcess) => T): Promise<T> {
+  async function callEngine<T>(entry: Entry, call: (app: AppProcess) => T): Promise<T> {
     try {
-      return phone.enter('app', call);
+      return phone.enter(entry, call);
     } finally {
       phone.settle();
       onChange();
@@ -43,10 +43,10 @@ export function standInServices(phone: SimulatedPhone, onChange = (): void => {}
       PROFILES[state.profile].apiLevel >= 31 ? state.granted.unused : null,
     getManufacturer: () => state.manufacturer,
     read: async () => phone.enter('read', (app) => app.read()),
-    save: (request) => callEngine((app) => app.save(request)),
-    reconcile: () => callEngine((app) => app.reconcile('APP')),
-    startCheck: (id) => callEngine((app) => app.startCheck(id)),
-    clearLog: () => callEngine((app) => app.clearLog()),
+    save: (request) => callEngine('edit', (app) => app.save(request)),
+    reconcile: () => callEngine('app', (app) => app.reconcile('APP')),
+    startCheck: (id) => callEngine('edit', (app) => app.startCheck(id)),
+    clearLog: () => callEngine('edit', (app) => app.clearLog()),
     now: () => state.now,
     offsetAt: (instant) => offsetAt(state.zone, instant),
     addListener(_event, listener) {

@@ -52,7 +52,7 @@ const PHONE_ACTIONS: Record<string, PhoneAction> = {
   'grant *': (phone, name) => events.setPermission(phone, oneOf(PERMISSIONS, name), true),
   'hold-alarms': events.holdAlarms,
   'release-alarms': events.releaseAlarms,
-  'fault * *': (phone, name, word) => (phone.state.faults[oneOf(FAULTS, name)] = isOn(word)),
+  'fault * *': (phone, name, word) => events.setFault(phone, oneOf(FAULTS, name), isOn(word)),
 };
 
 /** Does one scenario action. Resolves to why the app refused it, or to false. */
