@@ -63,11 +63,14 @@ export class SoundInvariants {
   }
 
   checkWrite(value: RingerMode | 'rule'): void {
-    const { state } = this.phone;
+    const { state, sound } = this.phone;
     if (isSameOccurrence(this.override?.occurrence, this.getCurrentOccurrence())) {
       this.reportViolation(`Overwrote the user's change with ${value}`);
     }
-    if (value === 'silent' && state.ringer !== 'silent') this.priorMode = state.usersRinger;
+    if (value !== 'silent' || state.ringer === 'silent') return;
+    // Limit: on a coupled phone, DND masks a ringer change that no pass has read.
+    const isRingerMasked = PROFILES[state.profile].coupled && sound.isDndOn;
+    if (!isRingerMasked || !this.priorMode) this.priorMode = state.usersRinger;
   }
 
   checkAfterPass(): void {
