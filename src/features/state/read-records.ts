@@ -103,7 +103,7 @@ function readSettings(text: StoredText): Partial<Records> {
 function readLog(text: StoredText): Partial<Records> {
   const log: LogRow[] = [];
   const unreadableLogLines: string[] = [];
-  for (const line of text ? text.split('\n') : []) {
+  for (const line of text?.split('\n') ?? []) {
     const row = logRowSchema.safeParse(parseJson(line)).data;
     if (row) log.unshift(row);
     else unreadableLogLines.push(line);
