@@ -33,10 +33,10 @@ export const BRAND_GUIDES: BrandGuide[] = [
   GENERAL_GUIDE,
 ];
 
-/** Makers spell themselves in many ways, such as "INFINIX MOBILITY LIMITED". */
-export function guideFor(manufacturer: string): BrandGuide {
-  const reported = manufacturer.toLowerCase();
-  const matches = ({ names }: BrandGuide): boolean =>
-    names.some((name) => reported.includes(name.toLowerCase()));
-  return BRAND_GUIDES.find(matches) ?? GENERAL_GUIDE;
+/** Matches a brand at the start of a word: "INFINIX MOBILITY LIMITED" is Infinix, "OUKITEL" is not itel. */
+export function findBrandGuide(manufacturer: string): BrandGuide {
+  const words = manufacturer.toLowerCase().split(/\W+/);
+  const matchesManufacturer = (name: string): boolean =>
+    words.some((word) => word.startsWith(name.toLowerCase()));
+  return BRAND_GUIDES.find(({ names }) => names.some(matchesManufacturer)) ?? GENERAL_GUIDE;
 }

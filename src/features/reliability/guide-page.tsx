@@ -12,12 +12,12 @@ import { showingFailure } from '@/features/state/feedback';
 import { useSamt, useSamtState } from '@/features/state/samt-context';
 
 import { BrandSteps, FoldedBrandSteps } from './brand-steps';
-import { BRAND_GUIDES, guideFor } from './brands';
+import { BRAND_GUIDES, findBrandGuide } from './brands';
 import { CheckCard } from './check-card';
 
 export function GuidePage(): ReactElement {
   const { t } = useTranslation();
-  const own = guideFor(useSamt().services.silencer.getManufacturer());
+  const own = findBrandGuide(useSamt().services.silencer.getManufacturer());
   const batteryExempt = useSamtState((state) => state.batteryExempt);
   const hibernationExempt = useSamtState((state) => state.hibernationExempt);
   const brand = own.names.join(', ');
