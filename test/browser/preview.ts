@@ -12,15 +12,15 @@ export const NOTHING_GRANTED = {
   unused: false,
 };
 
-export interface Opening {
+export interface OpenOptions {
   path?: string;
   setup?: Partial<PhoneState>;
-  /** What happened on the phone before the page opens. */
+  /** Commands for `runScript`, run before the page loads. */
   before?: string[];
   clockRunning?: boolean;
 }
 
-/** The preview as a user handles it. */
+/** The page object for the app and the simulated phone's panel. */
 export class Preview {
   readonly app;
   readonly panel;
@@ -30,12 +30,12 @@ export class Preview {
     this.panel = page.getByRole('complementary');
   }
 
-  async open({ path = '/', setup = {}, before = [], clockRunning = false }: Opening = {}) {
+  async open({ path = '/', setup = {}, before = [], clockRunning = false }: OpenOptions = {}) {
     const phone = await runScript(createPhone(setup), ...before);
     await this.page.addInitScript(
       ([key, saved]) => {
-        if (!sessionStorage.getItem('sceneSet')) localStorage.setItem(key, saved);
-        sessionStorage.setItem('sceneSet', 'yes');
+        if (!sessionStorage.getItem('initialized')) localStorage.setItem(key, saved);
+        sessionStorage.setItem('initialized', 'true');
       },
       [STORAGE_KEY, JSON.stringify({ phone: phone.state, clockRunning })],
     );
@@ -43,63 +43,72 @@ export class Preview {
     await this.app.getByRole('heading').first().waitFor();
   }
 
-  button(name: string | RegExp) {
+  getButton(name: string | RegExp) {
     return this.app.getByRole('button', { name });
   }
 
-  toggle(name: string) {
+  getSwitch(name: string) {
     return this.app.getByRole('switch', { name });
   }
 
-  text(text: string | RegExp) {
+  getText(text: string | RegExp) {
     return this.app.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  tap(name: string | RegExp) {
-    return this.button(name).click();
+  tapButton(name: string | RegExp) {
+    return this.getButton(name).click();
   }
 
-  tapInDialog(name: string) {
+  tapDialogButton(name: string) {
     return this.page.getByRole('dialog').getByRole('button', { name }).click();
   }
 
-  onPhone(name: string) {
+  clickPanelButton(name: string) {
     return this.panel.getByRole('button', { name }).click();
   }
 
-  sees(text: string | RegExp) {
-    return expect(this.text(text).first()).toBeVisible();
+  expectText(text: string | RegExp) {
+    return expect(this.getText(text).first()).toBeVisible();
   }
 
-  callWould(what: 'ring' | 'vibrate' | 'be silent') {
-    return expect(this.panel.getByText(`A call would ${what}`)).toBeVisible();
+  expectCallWould(behavior: 'ring' | 'vibrate' | 'be silent') {
+    return expect(this.panel.getByText(`A call would ${behavior}`)).toBeVisible();
   }
 
   async pickTime(field: 'Start time' | 'End time', time: string) {
     const [hour, minute] = time.split(':');
-    await this.tap(field);
+    await this.tapButton(field);
     await this.page.getByRole('textbox', { name: 'Hour' }).fill(hour);
     await this.page.getByRole('textbox', { name: 'Minute' }).fill(minute);
-    await this.tapInDialog('Set time');
+    await this.tapDialogButton('Set time');
   }
 
-  async stored(record: string) {
+  /** Opens the editor from the prayer's row, picks both ends of `range` and taps Save. */
+  async saveWindow(prayer: string, range: string) {
+    const [start, end] = range.split('-');
+    await this.tapButton(new RegExp(`^${prayer}`));
+    await this.pickTime('Start time', start);
+    await this.pickTime('End time', end);
+    await this.tapButton('Save');
+  }
+
+  async readStoredWindow(id: string) {
     const saved = await this.page.evaluate((key) => localStorage.getItem(key), STORAGE_KEY);
-    return JSON.parse(JSON.parse(saved).phone.disk[record]);
+    return JSON.parse(JSON.parse(saved).phone.disk.windows).find((window) => window.id === id);
   }
 }
 
-/** Every test also fails on a console error, or on a request that is not to the preview's server. */
-export const test = base.extend<{ preview: Preview }>({
-  preview: async ({ page, baseURL }, provide) => {
-    const troubles: string[] = [];
-    page.on('console', (message) => message.type() === 'error' && troubles.push(message.text()));
-    page.on('pageerror', (error) => troubles.push(String(error)));
-    page.on(
-      'request',
-      (request) => request.url().startsWith(baseURL) || troubles.push(request.url()),
-    );
-    await provide(new Preview(page));
-    if (!base.info().title.includes('crash')) expect(troubles).toEqual([]);
+/** Fails a test on a request to another origin and, unless `allowErrors` is set, on a console error. */
+export const test = base.extend<{ preview: Preview; allowErrors: boolean }>({
+  allowErrors: [false, { option: true }],
+  preview: async ({ page, baseURL, allowErrors }, runTest) => {
+    const errors: string[] = [];
+    const requestUrls: string[] = [];
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    page.on('pageerror', (error) => errors.push(String(error)));
+    page.on('request', (request) => requestUrls.push(request.url()));
+    await runTest(new Preview(page));
+    expect(requestUrls.filter((url) => !url.startsWith(baseURL))).toEqual([]);
+    if (!allowErrors) expect(errors).toEqual([]);
   },
 });

@@ -4,9 +4,9 @@ import { createI18n } from '@/lib/i18n';
 import type { LanguageCode } from '@/lib/languages';
 
 import { SET_USUAL_WINDOWS as USUAL } from '../runner/usual-windows';
-import { NOTHING_GRANTED, type Opening, type Preview } from './preview';
+import { NOTHING_GRANTED, type OpenOptions, type Preview } from './preview';
 
-interface Scene extends Opening {
+interface Scene extends OpenOptions {
   act?(preview: Preview, t: TFunction): Promise<unknown>;
 }
 
@@ -38,7 +38,7 @@ export const SCENES: Record<string, Scene> = {
   'onboarding-language': firstLaunch,
   'onboarding-permission': {
     ...firstLaunch,
-    act: (preview, t) => preview.tap(t('onboarding.continue')),
+    act: (preview, t) => preview.tapButton(t('onboarding.continue')),
   },
   'home-empty': { setup: { granted: NOTHING_GRANTED } },
   'home-silenced': { before: [...USUAL, 'grant battery', 'at 15:38'] },
@@ -49,23 +49,24 @@ export const SCENES: Record<string, Scene> = {
   'list-refused': {
     path: '/prayers',
     before: [...USUAL, 'disable asr', 'set maghrib 15:50-16:20'],
-    act: (preview, t) => preview.toggle(t('prayers.toggle', { prayer: t('window.asr') })).click(),
+    act: (preview, t) =>
+      preview.getSwitch(t('prayers.toggle', { prayer: t('window.asr') })).click(),
   },
   'editor-suggested': { path: '/prayers/jumuah', before: ['set dhuhr 13:00-13:20'] },
   'editor-refused': {
     path: '/prayers/asr',
     before: [...USUAL, 'disable asr', 'set maghrib 15:50-16:20'],
-    act: (preview, t) => preview.toggle(t('editor.enabled')).click(),
+    act: (preview, t) => preview.getSwitch(t('editor.enabled')).click(),
   },
   'editor-picker': {
     path: '/prayers/asr',
     before: USUAL,
-    act: (preview, t) => preview.tap(t('editor.start')),
+    act: (preview, t) => preview.tapButton(t('editor.start')),
   },
   'editor-clear': {
     path: '/prayers/asr',
     before: USUAL,
-    act: (preview, t) => preview.tap(t('editor.clear')),
+    act: (preview, t) => preview.tapButton(t('editor.clear')),
   },
   reminders: { path: '/reminders', before: [...USUAL, 'disable isha', 'remind 10'] },
   'reminders-refused': { path: '/reminders', before: [...USUAL, 'revoke notifications'] },

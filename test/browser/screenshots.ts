@@ -9,6 +9,9 @@ const IN_THE_README = [
   'arabic-dark/home-silenced',
 ];
 
+// The crash scene logs its error.
+test.use({ allowErrors: true });
+
 for (const [lookName, look] of Object.entries(LOOKS)) {
   for (const [sceneName, scene] of Object.entries(SCENES)) {
     const name = `${lookName}/${sceneName}`;
