@@ -1,5 +1,8 @@
 import { app } from '../../build/engine/js/engine';
 
-export const { AppProcess } = app.samt.silencer.bridge;
 export type AppProcess = app.samt.silencer.bridge.AppProcess;
 export type Host = app.samt.silencer.bridge.Host;
+
+export function createAppProcess(host: Host): AppProcess {
+  return new app.samt.silencer.bridge.AppProcess(host);
+}

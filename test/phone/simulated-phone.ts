@@ -1,4 +1,4 @@
-import { AppProcess, type Host } from '../engine-bridge/engine';
+import { createAppProcess, type AppProcess, type Host } from '../engine-bridge/engine';
 import { AlarmManager } from './alarm-manager';
 import { createHost } from './host';
 import {
@@ -96,7 +96,7 @@ export class SimulatedPhone {
   enter<T>(entry: Entry, call: (app: AppProcess) => T): T {
     try {
       const { wrapHost = (host: Host) => host } = this.instruments;
-      this.process ??= new AppProcess(wrapHost(createHost(this)));
+      this.process ??= createAppProcess(wrapHost(createHost(this)));
       this.instruments.beforeEntry?.(entry);
       const result = call(this.process);
       if (this.misuse) throw new Error(`The app misused Android: ${this.misuse}`);
