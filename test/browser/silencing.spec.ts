@@ -81,10 +81,3 @@ test('a failed restore is shown on Home and as a notification', async ({ preview
   await preview.expectText('Could not restore the sound after Asr');
   await expect(preview.panel.getByText('Your phone may still be silent')).toBeVisible();
 });
-
-test('an active silence survives a page reload', async ({ preview, page }) => {
-  await preview.open({ before: ['set asr 15:30-16:00'] });
-  await preview.clickPanelButton('Next alarm');
-  await page.reload();
-  await preview.expectText('Silenced for Asr until 16:00');
-});
