@@ -60,7 +60,6 @@ export const logRowSchema = z.discriminatedUnion('action', [
 ]);
 
 export type Problem = z.infer<typeof problemSchema>;
-export type CheckVerdict = z.infer<typeof verdictSchema>;
 export type ActiveSilence = z.infer<typeof silenceSchema>;
 export type FailedOccurrence = z.infer<typeof failureSchema>;
 export type PendingCheck = z.infer<typeof checkSchema>;

@@ -4,7 +4,7 @@ export const WINDOW_IDS = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha', 'jumuah'] 
 export type WindowId = (typeof WINDOW_IDS)[number];
 
 /** Sunday is 0. */
-export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const FRIDAY = 5;
 
 export interface WindowTimes {
