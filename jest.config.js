@@ -16,6 +16,7 @@ const shared = {
 /** @type {import('jest').Config} */
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     { ...shared, displayName: 'logic', testMatch: ['**/*.test.ts'] },
     {

@@ -24,7 +24,7 @@ export default defineConfig({
     { name: 'bench', testMatch: 'bench.ts', workers: 1, timeout: 300_000 },
   ],
   webServer: {
-    command: `serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://${address}`,
+    command: `serve dev/dist --single --no-clipboard --no-compression --no-request-logging --listen tcp://${address}`,
     url: `http://${address}`,
     env: { NO_UPDATE_CHECK: '1' },
   },

@@ -14,7 +14,8 @@ for (const [name, scene] of Object.entries(SCENES)) {
     for (const look of ['english-light', 'arabic-dark']) {
       test(`has no serious axe violation in ${look}`, async ({ preview, page }) => {
         await showScene(preview, scene, LOOKS[look]);
-        const { violations } = await new AxeBuilder({ page }).analyze();
+        // Legacy mode skips the extra page that only cross-origin frames need.
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         expect(
           violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
         ).toEqual([]);

@@ -28,14 +28,14 @@ test('an active silence survives a page reload', async ({ preview, page }) => {
 });
 
 test('the time picker works from the keyboard', async ({ preview, page }) => {
-  await preview.open({ path: '/prayers/asr' });
+  await preview.open({ path: '/prayers/asr', before: ['set asr 15:30-16:00'] });
   await preview.getButton('Start time').press('Enter');
   await expect(page.getByRole('textbox', { name: 'Hour' })).toBeFocused();
-  await page.keyboard.type('15');
+  await page.keyboard.press('ArrowUp');
   await page.keyboard.press('Tab');
-  await page.keyboard.type('45');
+  await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Enter');
-  await expect(preview.getButton('Start time 15:45')).toBeVisible();
+  await expect(preview.getButton('Start time 16:29')).toBeVisible();
 });
 
 test('the panel is collapsed in a phone-sized viewport', async ({ preview, page }) => {
