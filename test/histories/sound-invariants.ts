@@ -63,13 +63,13 @@ export class SoundInvariants {
   }
 
   checkWrite(value: RingerMode | 'rule'): void {
-    const { state, sound } = this.phone;
+    const { state } = this.phone;
     if (isSameOccurrence(this.override?.occurrence, this.getCurrentOccurrence())) {
       this.reportViolation(`Overwrote the user's change with ${value}`);
     }
     if (value !== 'silent' || state.ringer === 'silent') return;
-    // Limit: on a coupled phone, DND masks a ringer change that no pass has read.
-    const isRingerMasked = PROFILES[state.profile].coupled && sound.isDndOn;
+    // Limit: on a coupled phone, the user's DND masks a ringer change that no pass has read.
+    const isRingerMasked = PROFILES[state.profile].coupled && state.usersDnd;
     if (!isRingerMasked || !this.priorMode) this.priorMode = state.usersRinger;
   }
 
