@@ -38,3 +38,21 @@ test('the log keeps the newest 200 rows', async () => {
     '2027-01-31T15:10:00Z',
   ]);
 });
+
+// Android allows a foreground broadcast 10 seconds, including the process start.
+test('a start on a silent ringer after a failed restore polls for at most 5 seconds', async () => {
+  let pausedMs = 0;
+  const wrapHost = (host) => ({
+    ...host,
+    pause(millis) {
+      pausedMs += millis;
+      host.pause(millis);
+    },
+  });
+  const phone = createPhone({ profile: 'android17' }, { wrapHost });
+  await runScript(phone, 'set asr 15:30-16:00', 'set maghrib 16:05-16:20', 'at 15:40');
+  await runScript(phone, 'fault ignores-rule on', 'at 16:01', 'ringer silent', 'dnd cancel');
+  pausedMs = 0;
+  await runScript(phone, 'at 16:05');
+  expect(pausedMs).toBeLessThanOrEqual(5000);
+});
