@@ -51,7 +51,9 @@ test('a start on a silent ringer after a failed restore polls for at most 5 seco
   });
   const phone = createPhone({ profile: 'android17' }, { wrapHost });
   await runScript(phone, 'set asr 15:30-16:00', 'set maghrib 16:05-16:20', 'at 15:40');
-  await runScript(phone, 'fault ignores-rule on', 'at 16:01', 'ringer silent', 'dnd cancel');
+  await runScript(phone, 'fault ignores-rule on', 'at 16:01', 'ringer silent');
+  // Deletes the rule without a broadcast, so that the restore is still unfinished at 16:05.
+  await runScript(phone, 'revoke dnd', 'grant dnd');
   pausedMs = 0;
   await runScript(phone, 'at 16:05');
   expect(pausedMs).toBeLessThanOrEqual(5000);
